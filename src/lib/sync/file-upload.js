@@ -1,0 +1,44 @@
+import pTimeout from 'p-timeout';
+import { getAnswer } from '../audit/answer-pages';
+import { runWithErrorCode } from '../errors';
+import { buildMediaKey, getTransferTimeout } from './media-store';
+
+/** Uploads or removes one entry of `listPendingFiles`. */
+export async function transferFile(context, auditId, file) {
+  const { mediaStore, server, storage, localAuditStore } = context;
+  const workStore = context.getWorkStore(auditId);
+  const { runId, report } = context.getAuditView(auditId).localAudit;
+  const mediaKey = buildMediaKey(auditId, file);
+  const callMediaStore = operation =>
+    runWithErrorCode('media_failed', () =>
+      pTimeout(operation(), getTransferTimeout(file.sizeBytes ?? 0)),
+    );
+  const isAttachmentRemoved = () =>
+    getAnswer(
+      workStore.getState().answerPages,
+      file.itemIndex,
+    ).removedAttachments.some(({ id }) => id === file.id);
+
+  // If a crash lost the record's acknowledgement, the record would be sent
+  // again without its remoteKey, and the rules would refuse it.
+  await storage.flush();
+
+  if (file.isRemoval) {
+    await callMediaStore(() => mediaStore.remove(mediaKey));
+    workStore.getState().acknowledgeFileRemoval(file);
+    return;
+  }
+
+  const { remoteKey } = await callMediaStore(() =>
+    mediaStore.put(file.localPath, mediaKey, file.mime),
+  );
+  if (file.collectionName === 'reports') {
+    await server.setRemoteKey({ auditId, runId }, file, remoteKey);
+    localAuditStore
+      .getState()
+      .updateLocalAudit(auditId, { report: { ...report, remoteKey } });
+  } else if (!isAttachmentRemoved()) {
+    await server.setRemoteKey({ auditId, runId }, file, remoteKey);
+    workStore.getState().acknowledgeFileUpload(file, remoteKey);
+  }
+}
