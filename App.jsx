@@ -1,0 +1,44 @@
+import { StatusBar } from 'expo-status-bar';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { MD3LightTheme, PaperProvider } from 'react-native-paper';
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+} from 'react-native-safe-area-context';
+import { ConfirmProvider } from './src/components/layout/ConfirmProvider';
+import { ErrorBoundary } from './src/components/layout/ErrorBoundary';
+import { ToastHost } from './src/components/layout/ToastHost';
+import { colors } from './src/components/ui/theme';
+import { SessionProvider } from './src/contexts/session-context';
+import { RootNavigator } from './src/navigation/RootNavigator';
+
+const PAPER_THEME = {
+  ...MD3LightTheme,
+  colors: { ...MD3LightTheme.colors, primary: colors.primary },
+};
+
+/** `services` is everything that touches the device or the network (docs/architecture.md). */
+export default function App({ services }) {
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <StatusBar style="dark" />
+        <SessionProvider services={services}>
+          <ErrorBoundary>
+            <PaperProvider theme={PAPER_THEME}>
+              <ConfirmProvider>
+                <RootNavigator />
+              </ConfirmProvider>
+            </PaperProvider>
+          </ErrorBoundary>
+        </SessionProvider>
+        <ToastHost />
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  root: { flex: 1, backgroundColor: colors.page },
+});

@@ -1,0 +1,89 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+import { useWork } from '../../contexts/work-context';
+import { listAttachments } from '../../lib/audit/answer-pages';
+import { MAX_ATTACHMENT_COUNTS } from '../../lib/audit/limits';
+import { getErrorMessage } from '../error-messages';
+import { Button, ButtonRow } from '../ui/Button';
+import { commonStyles } from '../ui/common-styles';
+import { CameraIcon, PaperclipIcon } from '../ui/icons';
+import { Text } from '../ui/Text';
+import { FileRow } from './FileRow';
+import { PhotoTile } from './PhotoTile';
+
+function AddEvidenceButtons({ photoCount, fileCount, actions }) {
+  const pendingKind = useWork(state => state.pendingEvidenceKind);
+  const isAtPhotoLimit = photoCount >= MAX_ATTACHMENT_COUNTS.photo;
+  const isAtFileLimit = fileCount >= MAX_ATTACHMENT_COUNTS.file;
+  return (
+    <>
+      <ButtonRow>
+        <Button
+          variant="secondary"
+          icon={CameraIcon}
+          label="Take photo"
+          disabled={isAtPhotoLimit}
+          loading={pendingKind === 'photo'}
+          onPress={actions.takePhoto}
+        />
+        <Button
+          variant="secondary"
+          icon={PaperclipIcon}
+          label="Attach file"
+          disabled={isAtFileLimit}
+          loading={pendingKind === 'file'}
+          onPress={actions.attachFile}
+        />
+      </ButtonRow>
+      {isAtPhotoLimit && (
+        <Text variant="caption">
+          {getErrorMessage({ code: 'photo_limit' })}
+        </Text>
+      )}
+      {isAtFileLimit && (
+        <Text variant="caption">{getErrorMessage({ code: 'file_limit' })}</Text>
+      )}
+    </>
+  );
+}
+
+export const EvidenceSection = memo(function EvidenceSection({
+  auditId,
+  attachments,
+  isEditable,
+  actions,
+}) {
+  const photos = listAttachments({ attachments }, 'photo');
+  const files = listAttachments({ attachments }, 'file');
+  const sharedProps = {
+    auditId,
+    isRemovable: isEditable,
+    onRemove: actions.removeAttachment,
+  };
+  return (
+    <>
+      {isEditable && (
+        <AddEvidenceButtons
+          photoCount={photos.length}
+          fileCount={files.length}
+          actions={actions}
+        />
+      )}
+      {photos.length > 0 && (
+        <View style={commonStyles.wrappingRow}>
+          {photos.map((photo, index) => (
+            <PhotoTile
+              key={photo.id}
+              photo={photo}
+              label={`Photo ${index + 1}`}
+              {...sharedProps}
+            />
+          ))}
+        </View>
+      )}
+      {files.map(file => (
+        <FileRow key={file.id} file={file} {...sharedProps} />
+      ))}
+    </>
+  );
+});

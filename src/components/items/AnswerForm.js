@@ -1,0 +1,88 @@
+import { useCallback, useRef } from 'react';
+import { useAccount } from '../../contexts/account-context';
+import { useWork } from '../../contexts/work-context';
+import { getAnswer } from '../../lib/audit/answer-pages';
+import { getMissingEvidence } from '../../lib/audit/item-state';
+import { EvidenceSection } from '../evidence/EvidenceSection';
+import { useEvidenceActions } from '../evidence/useEvidenceActions';
+import { useGuardedEdit } from '../hooks/useGuardedEdit';
+import { AnswerActions } from './AnswerActions';
+import { ChoiceList } from './ChoiceList';
+import { CommentField } from './CommentField';
+import { MissingEvidence } from './MissingEvidence';
+
+export function AnswerForm({
+  view: { id: auditId, isEditable },
+  item,
+  itemIndex,
+}) {
+  const { haptics } = useAccount().services;
+  const answer = useWork(state => getAnswer(state.answerPages, itemIndex));
+  const canUndo = useWork(state => state.undoEntry?.itemIndex === itemIndex);
+  const commentRef = useRef(null);
+  const runEdit = useGuardedEdit(auditId);
+  const evidenceActions = useEvidenceActions(runEdit, itemIndex);
+
+  const selectChoice = useCallback(
+    choiceIndex =>
+      runEdit(work => {
+        work.selectChoice(itemIndex, choiceIndex);
+        haptics.playTick();
+      }),
+    [haptics, itemIndex, runEdit],
+  );
+  const clearChoice = useCallback(
+    () => runEdit(work => work.clearChoice(itemIndex)),
+    [itemIndex, runEdit],
+  );
+  const undoLastChange = useCallback(
+    () => runEdit(work => work.undoLastChange()),
+    [runEdit],
+  );
+  const setComment = useCallback(
+    text => runEdit(work => work.setComment(itemIndex, text)),
+    [itemIndex, runEdit],
+  );
+
+  return (
+    <>
+      <ChoiceList
+        item={item}
+        selectedIndex={answer.choiceIndex}
+        disabled={!isEditable}
+        onSelect={selectChoice}
+        selectionFooter={
+          isEditable && (
+            <MissingEvidence
+              {...getMissingEvidence(item, answer)}
+              onAddPhoto={evidenceActions.takePhoto}
+              onAddComment={() => commentRef.current.focus()}
+            />
+          )
+        }
+      />
+      {isEditable && (
+        <AnswerActions
+          canClear={answer.choiceIndex !== null}
+          canUndo={canUndo}
+          onClear={clearChoice}
+          onUndo={undoLastChange}
+        />
+      )}
+      {/* A new input per item: the keyboard's pending word must not carry over. */}
+      <CommentField
+        key={item.id}
+        ref={commentRef}
+        comment={answer.comment}
+        isEditable={isEditable}
+        onChangeText={setComment}
+      />
+      <EvidenceSection
+        auditId={auditId}
+        attachments={answer.attachments}
+        isEditable={isEditable}
+        actions={evidenceActions}
+      />
+    </>
+  );
+}

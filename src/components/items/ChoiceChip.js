@@ -1,0 +1,77 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { commonStyles } from '../ui/common-styles';
+import { Text } from '../ui/Text';
+import { colors, radii, sizes, spacing } from '../ui/theme';
+import { Touchable } from '../ui/Touchable';
+
+function describeRequirements({ requiresPhoto, requiresComment }) {
+  if (requiresPhoto && requiresComment) return 'Photo and comment required';
+  if (requiresPhoto) return 'Photo required';
+  return requiresComment ? 'Comment required' : null;
+}
+
+export const ChoiceChip = memo(function ChoiceChip({
+  itemId,
+  choice,
+  choiceIndex,
+  isSelected,
+  disabled,
+  onSelect,
+}) {
+  const requirements = describeRequirements(choice);
+  return (
+    <Touchable
+      testID={`choice-${itemId}-${choiceIndex}`}
+      role="radio"
+      aria-checked={isSelected}
+      disabled={disabled}
+      style={[
+        styles.chip,
+        disabled && styles.disabledChip,
+        isSelected && styles.selectedChip,
+      ]}
+      onPress={() => !isSelected && onSelect(choiceIndex)}
+    >
+      <View style={[styles.radio, isSelected && styles.selectedRadio]} />
+      <View style={commonStyles.fill}>
+        <Text variant="cardTitle" tone={isSelected ? 'inverse' : 'default'}>
+          {choice.label}
+        </Text>
+        {requirements && (
+          <Text variant="caption" tone={isSelected ? 'inverse' : 'neutral'}>
+            {requirements}
+          </Text>
+        )}
+      </View>
+    </Touchable>
+  );
+});
+
+const styles = StyleSheet.create({
+  chip: {
+    minHeight: sizes.choiceChip,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.medium,
+    paddingHorizontal: spacing.large,
+    paddingVertical: spacing.small,
+    borderRadius: radii.card,
+    borderWidth: 1,
+    borderColor: colors.inputBorder,
+    backgroundColor: colors.card,
+  },
+  disabledChip: { borderColor: colors.border, backgroundColor: colors.page },
+  selectedChip: {
+    borderColor: colors.primary,
+    backgroundColor: colors.primary,
+  },
+  radio: {
+    width: 22,
+    height: 22,
+    borderRadius: 11,
+    borderWidth: 2,
+    borderColor: colors.inputBorder,
+  },
+  selectedRadio: { borderWidth: 7, borderColor: colors.onPrimary },
+});

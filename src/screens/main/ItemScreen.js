@@ -1,0 +1,76 @@
+import { useRef, useState } from 'react';
+import { AnswerForm } from '../../components/items/AnswerForm';
+import { ItemHeading } from '../../components/items/ItemHeading';
+import { ItemNavigationBar } from '../../components/items/ItemNavigationBar';
+import { ItemStatusBar } from '../../components/items/ItemStatusBar';
+import { ConflictBanner } from '../../components/sync/ConflictBanner';
+import { ScrollBody } from '../../components/ui/ScrollBody';
+import { useWorkStore } from '../../contexts/work-context';
+import {
+  findNextUnansweredPosition,
+  listItemSequence,
+} from '../../lib/audit/item-filter';
+
+export function ItemScreen({ navigation, route, view }) {
+  const { origin } = route.params;
+  const workStore = useWorkStore();
+  const scrollRef = useRef(null);
+  // Fixed on opening: an item stays in the sequence after it is answered.
+  const [itemIndexes] = useState(() =>
+    listItemSequence(workStore.getState(), route.params),
+  );
+  const [position, setPosition] = useState(() =>
+    itemIndexes.indexOf(route.params.itemIndex),
+  );
+  const itemIndex = itemIndexes[position];
+  const item = workStore.getState().checklist.items[itemIndex];
+
+  function moveToPosition(nextPosition) {
+    scrollRef.current.scrollTo({ y: 0, animated: false });
+    setPosition(nextPosition);
+  }
+
+  function moveOn() {
+    if (origin === 'search') {
+      navigation.popTo('ItemList', {
+        auditId: view.id,
+        searchRequest: { query: '' },
+      });
+      return;
+    }
+    const nextPosition =
+      origin === 'list'
+        ? findNextUnansweredPosition(
+            workStore.getState().answerPages,
+            itemIndexes,
+            position,
+          )
+        : null;
+    if (nextPosition === null) navigation.goBack();
+    else moveToPosition(nextPosition);
+  }
+
+  return (
+    <>
+      <ItemStatusBar
+        item={item}
+        itemIndex={itemIndex}
+        position={position}
+        itemCount={itemIndexes.length}
+        isEditable={view.isEditable}
+      />
+      <ScrollBody scrollRef={scrollRef}>
+        <ConflictBanner view={view} />
+        <ItemHeading item={item} />
+        <AnswerForm view={view} item={item} itemIndex={itemIndex} />
+      </ScrollBody>
+      <ItemNavigationBar
+        origin={origin}
+        hasPrevious={position > 0}
+        hasNext={position < itemIndexes.length - 1}
+        onStep={offset => moveToPosition(position + offset)}
+        onMainPress={moveOn}
+      />
+    </>
+  );
+}
