@@ -1,0 +1,58 @@
+.dev-page {
+  display: flex;
+  flex: 1;
+  flex-direction: column;
+  min-width: 0;
+  background: #1e293b;
+}
+.dev-phone {
+  display: flex;
+  flex: 1;
+  flex-direction: column;
+  min-height: 0;
+  overflow: hidden;
+}
+.dev-panel {
+  color: #e2e8f0;
+  font:
+    13px system-ui,
+    sans-serif;
+}
+.dev-panel button {
+  width: 100%;
+  height: 24px;
+  border: 0;
+  background: none;
+  color: inherit;
+  font: inherit;
+  cursor: pointer;
+}
+.dev-panel label {
+  display: flex;
+  align-items: center;
+  justify-content: space-between;
+  gap: 12px;
+  padding: 4px 12px 8px;
+}
+.dev-panel select {
+  width: 140px;
+  height: 28px;
+  font: inherit;
+}
+
+@media (min-width: 900px) {
+  .dev-page {
+    flex-direction: row-reverse;
+    justify-content: center;
+    gap: 24px;
+    padding: 16px;
+  }
+  .dev-phone {
+    flex: 0 0 390px;
+    max-height: 844px;
+    border-radius: 20px;
+  }
+  .dev-panel {
+    width: 280px;
+  }
+}
