@@ -1,5 +1,5 @@
 /** Prints in the page, so it works offline: each page is drawn into a PDF as an image. */
-import { PDFDocument } from 'pdf-lib';
+import { PDFDocument } from './pdf-lib';
 import { createBlobUri } from './blob-uris';
 import { paginateTables } from './paginate';
 

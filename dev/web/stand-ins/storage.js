@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createStore, del, delMany, get, getMany, keys, set } from 'idb-keyval';
-import { encodeToBase64 } from 'pdf-lib';
+import { encodeToBase64 } from './pdf-lib';
 import { BYTES_PER_MEGABYTE } from '../../../src/lib/audit/limits';
 import { getDevSettings } from '../dev-settings';
 import { createBlobUri, getBlob, releaseBlobUri } from './blob-uris';
