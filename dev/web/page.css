@@ -12,6 +12,12 @@
   min-height: 0;
   overflow: hidden;
 }
+/* On a phone a covered screen keeps its layout. The navigator's web build drops
+   it, and the lists on that screen would then lose their measurements. */
+.dev-phone [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
 .dev-panel {
   color: #e2e8f0;
   font:

@@ -58,6 +58,7 @@ for (const [layoutName, { viewport, fontScale }] of Object.entries(LAYOUTS)) {
       await checkScreen(app, '05-decline');
       await app.pressButton('Cancel');
       await app.tap('accept');
+      await expect(app.getById('download')).toBeVisible();
       await audit.publishVersion(2, []);
       await app.tap('download');
       await expect(app.getButton('Retry download')).toBeVisible();

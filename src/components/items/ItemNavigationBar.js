@@ -14,6 +14,7 @@ import { Touchable } from '../ui/Touchable';
 
 const MAIN_BUTTONS = {
   list: { label: 'Next unanswered' },
+  end: { label: 'Back to list' },
   search: { label: 'Find next', icon: SearchIcon },
   scan: { label: 'Scan next', icon: ScanLineIcon },
 };
@@ -33,9 +34,9 @@ function StepButton({ icon: Icon, label, disabled, ...props }) {
   );
 }
 
-/** `origin` is how the item was reached: 'list', 'search' or 'scan'. */
+/** `mainAction` is a key of MAIN_BUTTONS. */
 export function ItemNavigationBar({
-  origin,
+  mainAction,
   hasPrevious,
   hasNext,
   onStep,
@@ -60,7 +61,7 @@ export function ItemNavigationBar({
         />
         <Button
           testID="item-main-action"
-          {...MAIN_BUTTONS[origin]}
+          {...MAIN_BUTTONS[mainAction]}
           style={styles.main}
           onPress={onMainPress}
         />

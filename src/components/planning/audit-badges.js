@@ -66,6 +66,10 @@ export function getDownloadBadge(view, download, isUrgent) {
       ? 'Needs a new download'
       : 'Not downloaded';
   return isUrgent
-    ? { label: `${label}, due soon`, icon: TriangleAlertIcon, tone: 'error' }
+    ? {
+        label: `Due: ${label.toLowerCase()}`,
+        icon: TriangleAlertIcon,
+        tone: 'error',
+      }
     : { label, icon: DownloadIcon };
 }

@@ -26,7 +26,9 @@ export function FilterPills({ options, selectedKey, onSelect }) {
           >
             <View style={[styles.pill, isSelected && styles.selectedPill]}>
               <Text variant="label" tone={isSelected ? 'inverse' : 'default'}>
-                {option.label} {option.count}
+                {option.count
+                  ? `${option.label} (${option.count})`
+                  : option.label}
               </Text>
             </View>
           </Touchable>

@@ -7,6 +7,9 @@ import { Text } from './Text';
 import { colors, sizes, spacing } from './theme';
 import { Touchable } from './Touchable';
 
+// Room for the title and the buttons, also in large text.
+const FRAME_HEIGHT = 200;
+
 /** Picks one of many `{ key, label, count }` options. `action` is an extra button. */
 export function PickerDialog({ title, options, action, onSelect, onDismiss }) {
   function renderOption({ item: option }) {
@@ -26,7 +29,14 @@ export function PickerDialog({ title, options, action, onSelect, onDismiss }) {
   }
 
   return (
-    <DialogFrame title={title} onDismiss={onDismiss} style={styles.dialog}>
+    <DialogFrame
+      title={title}
+      onDismiss={onDismiss}
+      style={[
+        commonStyles.fill,
+        { maxHeight: FRAME_HEIGHT + options.length * sizes.touchTarget },
+      ]}
+    >
       <FlashList data={options} renderItem={renderOption} />
       <View style={styles.actions}>
         <ButtonRow>
@@ -39,7 +49,6 @@ export function PickerDialog({ title, options, action, onSelect, onDismiss }) {
 }
 
 const styles = StyleSheet.create({
-  dialog: { flex: 1, maxHeight: 560 },
   option: {
     minHeight: sizes.touchTarget,
     paddingHorizontal: 20,

@@ -44,25 +44,45 @@ function renderClassification(item, answer) {
   ];
 }
 
-export function renderItemTable({ checklist, answerPages, thumbnails }) {
-  const rows = checklist.items.map((item, itemIndex) => {
+/** Evidence gets a row of full width, where the longest comment fits a page. */
+function renderItemRows({ item, itemIndex, answer, hasRefColumn, thumbnails }) {
+  const hasEvidence =
+    answer.comment.trim() !== '' || answer.attachments.length > 0;
+  return [
+    markup`<tr class="${hasEvidence && 'continued'}">
+<td class="end note">${itemIndex + 1}</td>
+<td>${renderText(item.title)}</td>
+${hasRefColumn && markup`<td class="note">${item.ref}</td>`}
+<td>${renderClassification(item, answer)}</td>
+</tr>`,
+    hasEvidence &&
+      markup`<tr class="evidence"><td></td><td colspan="${hasRefColumn ? 3 : 2}">${renderEvidence(answer, thumbnails)}</td></tr>`,
+  ];
+}
+
+export function renderItemTable({
+  checklist: { items },
+  answerPages,
+  thumbnails,
+}) {
+  const hasRefColumn = items.some(item => item.ref);
+  const rows = items.map((item, itemIndex) => {
     const answer = getAnswer(answerPages, itemIndex);
     const startsSection =
-      checklist.items[itemIndex - 1]?.sectionIndex !== item.sectionIndex;
+      items[itemIndex - 1]?.sectionIndex !== item.sectionIndex;
     return [
       startsSection &&
-        markup`<tr class="section"><td colspan="4">${renderText(item.section)}</td></tr>`,
-      markup`<tr>
-<td class="end note">${itemIndex + 1}</td>
-<td>${renderText(item.title)}${item.ref && markup`<div class="note">${item.ref}</div>`}</td>
-<td>${renderClassification(item, answer)}</td>
-<td>${renderEvidence(answer, thumbnails)}</td>
-</tr>`,
+        markup`<tr class="section"><td colspan="${hasRefColumn ? 4 : 3}">${renderText(item.section)}</td></tr>`,
+      renderItemRows({ item, itemIndex, answer, hasRefColumn, thumbnails }),
     ];
   });
   return markup`<table>
-<colgroup><col style="width:7.5%"><col style="width:30%"><col style="width:21.5%"><col></colgroup>
-<thead><tr><th class="end">No.</th><th>Item</th><th>Classification</th><th>Comment and evidence</th></tr></thead>
+<thead><tr>
+<th class="end" style="width:7.5%">No.</th>
+<th>Item, comment and evidence</th>
+${hasRefColumn && markup`<th style="width:23%">Reference</th>`}
+<th style="width:${hasRefColumn ? 28 : 40}%">Classification</th>
+</tr></thead>
 <tbody>${rows}</tbody>
 </table>`;
 }

@@ -112,6 +112,19 @@ export async function uploadRecords(context, auditId) {
     updateLocalAudit({ isStartStampSent: true });
   }
 
+  /** Storage damage after signing must not put signatures on other content. */
+  async function assertSignedContentIntact() {
+    const { report } = getView().localAudit;
+    if (!report || report.isRecordSent) return;
+    const sha256 = await workStore.getState().hashSignedContent();
+    if (sha256 !== report.sha256) {
+      throw new AppError(
+        'signed_data_lost',
+        `Content hash ${sha256} differs from the report's ${report.sha256}`,
+      );
+    }
+  }
+
   async function sendSigning() {
     if (isSigningSent(getView())) return;
     const { localAudit } = getView();
@@ -133,13 +146,6 @@ export async function uploadRecords(context, auditId) {
     const { localAudit } = getView();
     const { report } = localAudit;
     if (!report || report.isRecordSent) return;
-    const sha256 = await workStore.getState().hashSignedContent();
-    if (sha256 !== report.sha256) {
-      throw new AppError(
-        'signed_data_lost',
-        `Content hash ${sha256} differs from the report's ${report.sha256}`,
-      );
-    }
     await commitRecords([
       { collectionName: 'reports', record: buildReportRecord(localAudit) },
     ]);
@@ -168,6 +174,7 @@ export async function uploadRecords(context, auditId) {
     await sendAnswers();
     await sendStartStamp();
     if (!localAudit.signedAt) return;
+    await assertSignedContentIntact();
     await sendSigning();
     await sendReportRecord();
     await sendSyncedStatus();

@@ -11,6 +11,7 @@ import {
   listItemSequence,
 } from '../../lib/audit/item-filter';
 
+/** The route's `origin` is how the item was reached: 'list', 'search' or 'scan'. */
 export function ItemScreen({ navigation, route, view }) {
   const { origin } = route.params;
   const workStore = useWorkStore();
@@ -23,31 +24,32 @@ export function ItemScreen({ navigation, route, view }) {
     itemIndexes.indexOf(route.params.itemIndex),
   );
   const itemIndex = itemIndexes[position];
-  const item = workStore.getState().checklist.items[itemIndex];
+  const { checklist, answerPages } = workStore.getState();
+  const item = checklist.items[itemIndex];
+  const unansweredPosition = findNextUnansweredPosition(
+    answerPages,
+    itemIndexes,
+    position,
+  );
+  const mainAction =
+    origin === 'list' && unansweredPosition === null ? 'end' : origin;
 
   function moveToPosition(nextPosition) {
     scrollRef.current.scrollTo({ y: 0, animated: false });
     setPosition(nextPosition);
   }
 
-  function moveOn() {
-    if (origin === 'search') {
+  function runMainAction() {
+    if (mainAction === 'list') {
+      moveToPosition(unansweredPosition);
+    } else if (mainAction === 'search') {
       navigation.popTo('ItemList', {
         auditId: view.id,
         searchRequest: { query: '' },
       });
-      return;
+    } else {
+      navigation.goBack();
     }
-    const nextPosition =
-      origin === 'list'
-        ? findNextUnansweredPosition(
-            workStore.getState().answerPages,
-            itemIndexes,
-            position,
-          )
-        : null;
-    if (nextPosition === null) navigation.goBack();
-    else moveToPosition(nextPosition);
   }
 
   return (
@@ -65,11 +67,11 @@ export function ItemScreen({ navigation, route, view }) {
         <AnswerForm view={view} item={item} itemIndex={itemIndex} />
       </ScrollBody>
       <ItemNavigationBar
-        origin={origin}
+        mainAction={mainAction}
         hasPrevious={position > 0}
         hasNext={position < itemIndexes.length - 1}
         onStep={offset => moveToPosition(position + offset)}
-        onMainPress={moveOn}
+        onMainPress={runMainAction}
       />
     </>
   );
