@@ -1,7 +1,7 @@
 import { StatusBar } from 'expo-status-bar';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { MD3LightTheme, PaperProvider } from 'react-native-paper';
+import { PaperProvider } from 'react-native-paper';
 import {
   initialWindowMetrics,
   SafeAreaProvider,
@@ -13,11 +13,6 @@ import { colors } from './src/components/ui/theme';
 import { SessionProvider } from './src/contexts/session-context';
 import { RootNavigator } from './src/navigation/RootNavigator';
 
-const PAPER_THEME = {
-  ...MD3LightTheme,
-  colors: { ...MD3LightTheme.colors, primary: colors.primary },
-};
-
 /** `services` is everything that touches the device or the network (docs/architecture.md). */
 export default function App({ services }) {
   return (
@@ -26,7 +21,7 @@ export default function App({ services }) {
         <StatusBar style="dark" />
         <SessionProvider services={services}>
           <ErrorBoundary>
-            <PaperProvider theme={PAPER_THEME}>
+            <PaperProvider>
               <ConfirmProvider>
                 <RootNavigator />
               </ConfirmProvider>

@@ -1,6 +1,3 @@
-import { getDocument } from 'pdfjs-dist/legacy/build/pdf.mjs';
-// Bundled with the page, because a worker script cannot be fetched offline.
-import 'pdfjs-dist/legacy/build/pdf.worker.mjs';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { getBlob } from './blob-uris';
 
@@ -16,6 +13,9 @@ async function renderPage(pdf, pageNumber, canvas) {
 
 /** Draws the first page now, and each other page when it scrolls into view. */
 async function showPdf(uri, container) {
+  // Evaluated on first use, but bundled, because nothing can be fetched offline.
+  require('pdfjs-dist/legacy/build/pdf.worker.mjs');
+  const { getDocument } = require('pdfjs-dist/legacy/build/pdf.mjs');
   const pdf = await getDocument({ data: await getBlob(uri).arrayBuffer() })
     .promise;
   const canvases = Array.from({ length: pdf.numPages }, () =>

@@ -1,5 +1,4 @@
 /** Prints in the page, so it works offline: each page is drawn into a PDF as an image. */
-import { PDFDocument } from './pdf-lib';
 import { createBlobUri } from './blob-uris';
 import { paginateTables } from './paginate';
 
@@ -53,6 +52,8 @@ async function rasterizePage(
 
 export const printer = {
   async printToFile(html, { width, height, margin }) {
+    // Evaluated on first use. The main entry needs a tslib that Metro cannot load.
+    const { PDFDocument } = require('pdf-lib/dist/pdf-lib.esm.js');
     const pagePx = {
       width: Math.round(width * CSS_PIXELS_PER_POINT),
       height: Math.round(height * CSS_PIXELS_PER_POINT),

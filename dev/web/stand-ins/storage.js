@@ -1,6 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createStore, del, delMany, get, getMany, keys, set } from 'idb-keyval';
-import { encodeToBase64 } from './pdf-lib';
 import { BYTES_PER_MEGABYTE } from '../../../src/lib/audit/limits';
 import { getDevSettings } from '../dev-settings';
 import { createBlobUri, getBlob, releaseBlobUri } from './blob-uris';
@@ -22,6 +21,10 @@ async function readContent(path) {
 async function writeContent(path, content) {
   assertFreeSpace();
   await set(path, content, fileStore);
+}
+
+function encodeToBase64(bytes) {
+  return btoa(Array.from(bytes, byte => String.fromCharCode(byte)).join(''));
 }
 
 async function listDirectory(directory) {
