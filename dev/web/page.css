@@ -16,7 +16,7 @@
    it, and the lists on that screen would then lose their measurements. */
 .dev-phone [aria-hidden='true'][style*='display: none'] {
   display: flex !important;
-  visibility: hidden;
+  content-visibility: hidden;
 }
 .dev-panel {
   color: #e2e8f0;

@@ -76,7 +76,7 @@ describe('a scan', () => {
     { ref: '1HGCM82633A004352' },
     { ref: '036000291452' },
     { ref: 'LOT-7' },
-    { ref: 'LOT7' },
+    { ref: 'LOT7', title: 'Water, 12 pallets' },
   );
 
   test.each([
@@ -90,6 +90,7 @@ describe('a scan', () => {
     ['the EAN-13 form of a UPC', '0036000291452', [1]],
     ['a code that two items share', 'LOT7', [2, 3]],
     ['only the ending of a ref', '004352', []],
+    ['a number that is only a quantity', '12', []],
     ['punctuation', '***', []],
   ])('of %s', (description, code, expectedIndexes) => {
     expect(findScannedItems(checklist, code)).toEqual(expectedIndexes);

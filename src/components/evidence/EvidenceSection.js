@@ -11,7 +11,12 @@ import { Text } from '../ui/Text';
 import { FileRow } from './FileRow';
 import { PhotoTile } from './PhotoTile';
 
-function AddEvidenceButtons({ photoCount, fileCount, actions }) {
+function AddEvidenceButtons({
+  photoCount,
+  fileCount,
+  onTakePhoto,
+  onAttachFile,
+}) {
   const pendingKind = useWork(state => state.pendingEvidenceKind);
   const isAtPhotoLimit = photoCount >= MAX_ATTACHMENT_COUNTS.photo;
   const isAtFileLimit = fileCount >= MAX_ATTACHMENT_COUNTS.file;
@@ -24,7 +29,7 @@ function AddEvidenceButtons({ photoCount, fileCount, actions }) {
           label="Take photo"
           disabled={isAtPhotoLimit}
           loading={pendingKind === 'photo'}
-          onPress={actions.takePhoto}
+          onPress={onTakePhoto}
         />
         <Button
           variant="secondary"
@@ -32,7 +37,7 @@ function AddEvidenceButtons({ photoCount, fileCount, actions }) {
           label="Attach file"
           disabled={isAtFileLimit}
           loading={pendingKind === 'file'}
-          onPress={actions.attachFile}
+          onPress={onAttachFile}
         />
       </ButtonRow>
       {isAtPhotoLimit && (
@@ -51,14 +56,15 @@ export const EvidenceSection = memo(function EvidenceSection({
   auditId,
   attachments,
   isEditable,
-  actions,
+  onRemove,
+  ...addHandlers
 }) {
   const photos = listAttachments({ attachments }, 'photo');
   const files = listAttachments({ attachments }, 'file');
   const sharedProps = {
     auditId,
     isRemovable: isEditable,
-    onRemove: actions.removeAttachment,
+    onRemove,
   };
   return (
     <>
@@ -66,7 +72,7 @@ export const EvidenceSection = memo(function EvidenceSection({
         <AddEvidenceButtons
           photoCount={photos.length}
           fileCount={files.length}
-          actions={actions}
+          {...addHandlers}
         />
       )}
       {photos.length > 0 && (

@@ -1,4 +1,5 @@
-import { useEffect, useMemo } from 'react';
+import { useEffect } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { useAccount } from '../../contexts/account-context';
 import { useConfirm } from '../../contexts/confirm-context';
 import { useWorkStore } from '../../contexts/work-context';
@@ -15,35 +16,34 @@ export function useEvidenceActions(runEdit, itemIndex) {
     workStore.getState().recoverInterruptedPhoto().catch(showErrorToast);
   }, [workStore]);
 
-  return useMemo(() => {
-    async function reportCameraError(error) {
-      if (error.code !== 'camera_refused') return showErrorToast(error);
-      const shouldOpenSettings = await confirm({
-        title: 'Stockwalk cannot use the camera',
-        message: `${getErrorMessage(error)} You can still attach files.`,
-        confirmLabel: 'Open Settings',
-        confirmVariant: 'primary',
+  async function reportCameraError(error) {
+    if (error.code !== 'camera_refused') return showErrorToast(error);
+    const shouldOpenSettings = await confirm({
+      title: 'Stockwalk cannot use the camera',
+      message: `${getErrorMessage(error)} You can still attach files.`,
+      confirmLabel: 'Open Settings',
+      confirmVariant: 'primary',
+    });
+    if (shouldOpenSettings) linking.openSettings();
+  }
+
+  return {
+    onTakePhoto: useLatestCallback(() =>
+      runEdit(work => work.takePhoto(itemIndex)).catch(reportCameraError),
+    ),
+    onAttachFile: useLatestCallback(() =>
+      runEdit(work => work.attachFile(itemIndex)).catch(showErrorToast),
+    ),
+    onRemove: useLatestCallback(async attachment => {
+      const isConfirmed = await confirm({
+        title: `Remove this ${attachment.kind}?`,
+        message: 'It will be deleted from the audit. This cannot be undone.',
+        confirmLabel: 'Remove',
       });
-      if (shouldOpenSettings) linking.openSettings();
-    }
-
-    return {
-      takePhoto: () =>
-        runEdit(work => work.takePhoto(itemIndex)).catch(reportCameraError),
-      attachFile: () =>
-        runEdit(work => work.attachFile(itemIndex)).catch(showErrorToast),
-
-      async removeAttachment(attachment) {
-        const isConfirmed = await confirm({
-          title: `Remove this ${attachment.kind}?`,
-          message: 'It will be deleted from the audit. This cannot be undone.',
-          confirmLabel: 'Remove',
-        });
-        if (isConfirmed)
-          runEdit(work => work.removeAttachment(itemIndex, attachment)).catch(
-            showErrorToast,
-          );
-      },
-    };
-  }, [confirm, itemIndex, linking, runEdit]);
+      if (!isConfirmed) return;
+      runEdit(work => work.removeAttachment(itemIndex, attachment)).catch(
+        showErrorToast,
+      );
+    }),
+  };
 }

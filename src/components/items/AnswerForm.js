@@ -1,4 +1,5 @@
-import { useCallback, useRef } from 'react';
+import { useDeferredValue, useRef } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { useAccount } from '../../contexts/account-context';
 import { useWork } from '../../contexts/work-context';
 import { getAnswer } from '../../lib/audit/answer-pages';
@@ -18,30 +19,29 @@ export function AnswerForm({
 }) {
   const { haptics } = useAccount().services;
   const answer = useWork(state => getAnswer(state.answerPages, itemIndex));
-  const canUndo = useWork(state => state.undoEntry?.itemIndex === itemIndex);
+  // Deferred, so the tapped choice is painted before the buttons under it.
+  const canUndo = useDeferredValue(
+    useWork(state => state.undoEntry?.itemIndex === itemIndex),
+  );
+  const canClear = useDeferredValue(answer.choiceIndex !== null);
   const commentRef = useRef(null);
   const runEdit = useGuardedEdit(auditId);
   const evidenceActions = useEvidenceActions(runEdit, itemIndex);
 
-  const selectChoice = useCallback(
-    choiceIndex =>
-      runEdit(work => {
-        work.selectChoice(itemIndex, choiceIndex);
-        haptics.playTick();
-      }),
-    [haptics, itemIndex, runEdit],
+  const selectChoice = useLatestCallback(choiceIndex =>
+    runEdit(work => {
+      work.selectChoice(itemIndex, choiceIndex);
+      haptics.playTick();
+    }),
   );
-  const clearChoice = useCallback(
-    () => runEdit(work => work.clearChoice(itemIndex)),
-    [itemIndex, runEdit],
+  const clearChoice = useLatestCallback(() =>
+    runEdit(work => work.clearChoice(itemIndex)),
   );
-  const undoLastChange = useCallback(
-    () => runEdit(work => work.undoLastChange()),
-    [runEdit],
+  const undoLastChange = useLatestCallback(() =>
+    runEdit(work => work.undoLastChange(itemIndex)),
   );
-  const setComment = useCallback(
-    text => runEdit(work => work.setComment(itemIndex, text)),
-    [itemIndex, runEdit],
+  const setComment = useLatestCallback(text =>
+    runEdit(work => work.setComment(itemIndex, text)),
   );
 
   return (
@@ -55,7 +55,7 @@ export function AnswerForm({
           isEditable && (
             <MissingEvidence
               {...getMissingEvidence(item, answer)}
-              onAddPhoto={evidenceActions.takePhoto}
+              onAddPhoto={evidenceActions.onTakePhoto}
               onAddComment={() => commentRef.current.focus()}
             />
           )
@@ -63,7 +63,7 @@ export function AnswerForm({
       />
       {isEditable && (
         <AnswerActions
-          canClear={answer.choiceIndex !== null}
+          canClear={canClear}
           canUndo={canUndo}
           onClear={clearChoice}
           onUndo={undoLastChange}
@@ -81,7 +81,7 @@ export function AnswerForm({
         auditId={auditId}
         attachments={answer.attachments}
         isEditable={isEditable}
-        actions={evidenceActions}
+        {...evidenceActions}
       />
     </>
   );

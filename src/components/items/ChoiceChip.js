@@ -13,28 +13,11 @@ function describeRequirements({ requiresPhoto, requiresComment }) {
   return requiresComment ? 'Comment required' : null;
 }
 
-export const ChoiceChip = memo(function ChoiceChip({
-  itemId,
-  choice,
-  choiceIndex,
-  isSelected,
-  disabled,
-  onSelect,
-}) {
+// Units share their choices, so Next re-renders none of this.
+const ChipContent = memo(function ChipContent({ choice, isSelected }) {
   const requirements = describeRequirements(choice);
   return (
-    <Touchable
-      testID={`choice-${itemId}-${choiceIndex}`}
-      role="radio"
-      aria-checked={isSelected}
-      disabled={disabled}
-      style={[
-        styles.chip,
-        disabled && styles.disabledChip,
-        isSelected && styles.selectedChip,
-      ]}
-      onPress={() => !isSelected && onSelect(choiceIndex)}
-    >
+    <>
       <View style={[styles.radio, isSelected && styles.selectedRadio]} />
       <View style={commonStyles.fill}>
         <Text
@@ -51,6 +34,32 @@ export const ChoiceChip = memo(function ChoiceChip({
           </Text>
         )}
       </View>
+    </>
+  );
+});
+
+export const ChoiceChip = memo(function ChoiceChip({
+  itemId,
+  choice,
+  choiceIndex,
+  isSelected,
+  disabled,
+  onSelect,
+}) {
+  return (
+    <Touchable
+      testID={`choice-${itemId}-${choiceIndex}`}
+      role="radio"
+      aria-checked={isSelected}
+      disabled={disabled}
+      style={[
+        styles.chip,
+        disabled && styles.disabledChip,
+        isSelected && styles.selectedChip,
+      ]}
+      onPress={() => !isSelected && onSelect(choiceIndex)}
+    >
+      <ChipContent choice={choice} isSelected={isSelected} />
     </Touchable>
   );
 });
@@ -80,5 +89,10 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderColor: colors.inputBorder,
   },
-  selectedRadio: { borderWidth: 7, borderColor: colors.onPrimary },
+  // Only colours change, so a selection needs no new layout.
+  selectedRadio: {
+    borderColor: colors.onPrimary,
+    backgroundColor: colors.onPrimary,
+    boxShadow: `inset 0 0 0 3px ${colors.primary}`,
+  },
 });

@@ -1,4 +1,4 @@
-import { Fragment, useEffect, useState } from 'react';
+import { Fragment, useDeferredValue, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { matchesAllWords } from '../../lib/audit/text';
 import { commonStyles } from '../ui/common-styles';
@@ -34,6 +34,7 @@ export function ChoiceList({
 }) {
   const [filter, setFilter] = useState({ item, query: '' });
   const query = filter.item === item ? filter.query : '';
+  const footerIndex = useDeferredValue(selectedIndex);
   const isMatch = ({ code, label }) =>
     query === '' || matchesAllWords(`${code} ${label}`, query);
   return (
@@ -64,7 +65,7 @@ export function ChoiceList({
                     disabled={disabled}
                     onSelect={onSelect}
                   />
-                  {isSelected && selectionFooter}
+                  {isSelected && choiceIndex === footerIndex && selectionFooter}
                 </Fragment>
               )
             );

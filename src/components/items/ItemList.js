@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useCallback } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { useWork } from '../../contexts/work-context';
 import { getAnswer } from '../../lib/audit/answer-pages';
 import { isItemRow } from '../../lib/audit/item-filter';
@@ -7,6 +7,8 @@ import { FILTERED_LIST_PROPS } from '../ui/list-props';
 import { ItemRow } from './ItemRow';
 import { SectionHeader } from './SectionHeader';
 
+const SCROLL_BUFFER_PX = 250;
+const FIRST_RESULT_COUNT = 30;
 const getRowType = row => (isItemRow(row) ? 'item' : 'section');
 
 /** `rows` come from `buildSectionRows`, or are the item indexes of a search. */
@@ -21,6 +23,15 @@ export function ItemList({
   const checklist = useWork(state => state.checklist);
   const answerPages = useWork(state => state.answerPages);
   const { sectionAnsweredCounts } = useWork(state => state.progress);
+
+  // Off-screen rows wait for the first scroll: a search never needs them.
+  const [scrolledRows, setScrolledRows] = useState(null);
+  const hasScrolled = scrolledRows === rows;
+  const listedRows = useMemo(
+    () =>
+      isSearchResult && !hasScrolled ? rows.slice(0, FIRST_RESULT_COUNT) : rows,
+    [hasScrolled, isSearchResult, rows],
+  );
 
   const renderRow = useCallback(
     ({ item: row }) =>
@@ -55,9 +66,11 @@ export function ItemList({
   return (
     <FlashList
       testID="item-list"
-      data={rows}
+      data={listedRows}
       renderItem={renderRow}
       getItemType={getRowType}
+      drawDistance={hasScrolled ? SCROLL_BUFFER_PX : 0}
+      onScroll={() => setScrolledRows(rows)}
       {...FILTERED_LIST_PROPS}
       {...listProps}
     />

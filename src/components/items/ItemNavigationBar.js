@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BottomBar } from '../layout/BottomBar';
 import { Button } from '../ui/Button';
@@ -35,7 +36,7 @@ function StepButton({ icon: Icon, label, disabled, ...props }) {
 }
 
 /** `mainAction` is a key of MAIN_BUTTONS. */
-export function ItemNavigationBar({
+export const ItemNavigationBar = memo(function ItemNavigationBar({
   mainAction,
   hasPrevious,
   hasNext,
@@ -68,7 +69,7 @@ export function ItemNavigationBar({
       </View>
     </BottomBar>
   );
-}
+});
 
 const styles = StyleSheet.create({
   step: {

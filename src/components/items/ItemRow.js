@@ -10,11 +10,6 @@ import { colors, spacing, tones } from '../ui/theme';
 import { Touchable } from '../ui/Touchable';
 import { ITEM_STATES } from './item-states';
 
-// Memoized because a recycled row usually keeps its state, and SVG is slow to update.
-const StateIcon = memo(function StateIcon({ icon: Icon, tone }) {
-  return <Icon size={24} color={tones[tone].color} />;
-});
-
 const EvidenceMark = memo(function EvidenceMark({ icon: Icon, label, count }) {
   return (
     <View role="img" aria-label={label} style={styles.mark}>
@@ -50,7 +45,7 @@ export const ItemRow = memo(function ItemRow({
       style={styles.row}
       onPress={() => onOpen(itemIndex)}
     >
-      <StateIcon icon={state.icon} tone={state.tone} />
+      <state.icon size={24} color={tones[state.tone].color} />
       <View style={commonStyles.fill}>
         <Text variant="cardTitle" numberOfLines={3}>
           {item.title}

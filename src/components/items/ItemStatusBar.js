@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAccount } from '../../contexts/account-context';
 import { useScreenStore } from '../../contexts/use-screen-store';
@@ -14,18 +15,31 @@ import { ITEM_STATES } from './item-states';
 // A failure has its own banner, with the Retry button.
 const SAVE_LABELS = { saved: 'Saved', saving: 'Saving…', failed: '' };
 
-function SaveIndicator({ hasEdits, isEditable }) {
-  const saveLabel = useScreenStore(
+function SaveIndicator({ itemIndex, isEditable }) {
+  const hasEdits = useDeferredValue(
+    useWork(state => getAnswer(state.answerPages, itemIndex).revision > 0),
+  );
+  const label = useScreenStore(
     useAccount().storage.saveStatusStore,
-    ({ status }) => (hasEdits ? SAVE_LABELS[status] : ''),
+    state => hasEdits && SAVE_LABELS[state.status],
   );
   return (
     <Text testID="save-status" variant="caption" style={styles.saveStatus}>
-      {isEditable ? saveLabel : 'Read-only'}
+      {isEditable ? label : 'Read-only'}
     </Text>
   );
 }
 
+function StateBadge({ item, itemIndex }) {
+  const itemState = useDeferredValue(
+    useWork(state =>
+      getItemState(item, getAnswer(state.answerPages, itemIndex)),
+    ),
+  );
+  return <Badge testID="item-state" {...ITEM_STATES[itemState]} />;
+}
+
+/** Its parts are deferred, so a tapped choice is painted before they are. */
 export function ItemStatusBar({
   item,
   itemIndex,
@@ -33,19 +47,13 @@ export function ItemStatusBar({
   itemCount,
   isEditable,
 }) {
-  const itemState = useWork(state =>
-    getItemState(item, getAnswer(state.answerPages, itemIndex)),
-  );
-  const hasEdits = useWork(
-    state => getAnswer(state.answerPages, itemIndex).revision > 0,
-  );
   return (
     <View style={[commonStyles.wrappingRow, styles.bar]}>
       <Text testID="item-position" variant="label">
         {`${formatNumber(position + 1)} of ${formatNumber(itemCount)}`}
       </Text>
-      <Badge testID="item-state" {...ITEM_STATES[itemState]} />
-      <SaveIndicator hasEdits={hasEdits} isEditable={isEditable} />
+      <StateBadge item={item} itemIndex={itemIndex} />
+      <SaveIndicator itemIndex={itemIndex} isEditable={isEditable} />
     </View>
   );
 }

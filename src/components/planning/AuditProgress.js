@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { memo, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAccount } from '../../contexts/account-context';
 import { useScreenStore } from '../../contexts/use-screen-store';
@@ -7,7 +7,7 @@ import { commonStyles } from '../ui/common-styles';
 import { ProgressBar } from '../ui/ProgressBar';
 import { Text } from '../ui/Text';
 
-export function AuditProgress({ view, style }) {
+export const AuditProgress = memo(function AuditProgress({ view, style }) {
   const workStore = useAccount().getWorkStore(view.id);
   const answeredCount = useScreenStore(
     workStore,
@@ -34,6 +34,6 @@ export function AuditProgress({ view, style }) {
       </Text>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({ bar: { flex: 1, minWidth: 48 } });

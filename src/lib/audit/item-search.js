@@ -74,7 +74,14 @@ function findWholeIdentifiers(checklist, identifiers) {
   const wholeWords = new RegExp(
     ` (${identifiers.map(buildIdentifierPattern).join('|')}) `,
   );
-  return findItemIndexes(checklist, ({ text }) => wholeWords.test(text));
+  // A short code in the text of an item that has a ref is likely a quantity.
+  const isDistinctive = identifiers.some(
+    ({ length }) => length >= MIN_EMBEDDED_IDENTIFIER_LENGTH,
+  );
+  return findItemIndexes(
+    checklist,
+    ({ ref, text }) => (isDistinctive || !ref) && wholeWords.test(text),
+  );
 }
 
 /** Matches whole identifiers only, so an unknown code opens no other unit. */
@@ -99,14 +106,13 @@ function groupMatchesByRank(checklist, { words, identifier }) {
   const otherMatches = [];
 
   getSearchIndex(checklist).forEach(({ ref, title, text }, itemIndex) => {
+    if (!anywhere.test(text) && !words.every(word => text.includes(word)))
+      return;
     if (ref ? ref === identifier : titleIdentifier.test(title)) {
       wholeMatches.push(itemIndex);
     } else if (ref.endsWith(identifier) || wordEnding.test(title)) {
       endingMatches.push(itemIndex);
-    } else if (
-      words.every(word => text.includes(word)) ||
-      anywhere.test(text)
-    ) {
+    } else {
       otherMatches.push(itemIndex);
     }
   });

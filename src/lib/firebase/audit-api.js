@@ -13,6 +13,8 @@ import { REQUEST_TIMEOUT_MS } from './request';
 import { parseAudit } from './schemas';
 import { encodeTimes } from './timestamps';
 
+const PLAN_TIMEOUT_MS = 30000;
+
 export function encodeAuditUpdate(fields) {
   return encodeTimes({ ...fields, updatedAt: Date.now() });
 }
@@ -22,8 +24,9 @@ export function createAuditApi({ firestore, uid, sendUserRequest }) {
 
   return {
     async fetchAudits() {
-      const { docs } = await sendUserRequest(() =>
-        getDocs(query(audits, where('auditorId', '==', uid))),
+      const { docs } = await sendUserRequest(
+        () => getDocs(query(audits, where('auditorId', '==', uid))),
+        PLAN_TIMEOUT_MS,
       );
       return docs.map(snapshot => parseAudit(snapshot.id, snapshot.data()));
     },

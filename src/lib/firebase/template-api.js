@@ -46,9 +46,9 @@ export function createTemplateApi({ firestore, sendUserRequest }) {
         PAGE_TIMEOUT_MS,
       );
       return {
-        items: docs.map(snapshot =>
-          parseTemplateItem(snapshot.id, snapshot.data()),
-        ),
+        lastItemId: docs.at(-1)?.id,
+        parseItems: () =>
+          docs.map(snapshot => parseTemplateItem(snapshot.id, snapshot.data())),
         isLastPage: docs.length < ITEMS_PER_REQUEST,
       };
     },

@@ -13,7 +13,8 @@ const THUMBNAIL_ENCODING = { maxEdgePx: THUMBNAIL_EDGE_PX, quality: 0.6 };
 
 /** Moves evidence out of the evictable cache and describes it as an attachment. */
 export function createAttachmentFiles({ files, images, crypto }, paths) {
-  async function storeJpeg(sourceUri, encoding, localPath) {
+  async function storeJpeg(sourcePath, encoding, localPath) {
+    const sourceUri = await files.getUri(sourcePath);
     await files.moveIn(await images.encodeJpeg(sourceUri, encoding), localPath);
   }
 
@@ -23,11 +24,7 @@ export function createAttachmentFiles({ files, images, crypto }, paths) {
       id,
       'thumbnail.jpg',
     );
-    await storeJpeg(
-      await files.getUri(localPath),
-      THUMBNAIL_ENCODING,
-      thumbnailPath,
-    );
+    await storeJpeg(localPath, THUMBNAIL_ENCODING, thumbnailPath);
     return thumbnailPath;
   }
 
@@ -65,7 +62,9 @@ export function createAttachmentFiles({ files, images, crypto }, paths) {
     async storePhoto(snapshotId, photoUri) {
       const id = crypto.createUuid();
       const localPath = paths.getAttachmentPath(snapshotId, id, 'jpg');
-      await storeJpeg(photoUri, PHOTO_ENCODING, localPath);
+      // Re-encoded in place, so the full-size original does not stay in the cache.
+      await files.moveIn(photoUri, localPath);
+      await storeJpeg(localPath, PHOTO_ENCODING, localPath);
       return {
         id,
         kind: 'photo',

@@ -31,7 +31,9 @@ export async function openAccount(services, authApi, profile) {
       account.connectionStore.setState({ needsSignIn: true }),
     ),
     /** The item whose camera was open when the app was last killed, if any. */
-    interruptedCapture: stored.pendingCapture,
+    interruptedCapture: stored.localAudits[stored.pendingCapture?.auditId]
+      ? stored.pendingCapture
+      : null,
 
     /** Returns undefined for an audit that is neither planned nor on the phone. */
     getAuditView(auditId) {

@@ -26,13 +26,23 @@ export async function downloadChecklist({
   assertItemCount(itemCount, template);
 
   const items = [];
-  let page;
-  do {
+  async function addPageItems({ parseItems }) {
+    // Yields first, so the next request is under way during the parsing.
+    await new Promise(resolve => setTimeout(resolve));
     assertNotCancelled(signal);
+    items.push(...parseItems());
     onProgress({ receivedCount: items.length, itemCount });
-    page = await server.fetchTemplatePage(template, items.at(-1)?.id);
-    items.push(...page.items);
-  } while (!page.isLastPage && items.length <= itemCount);
+  }
+
+  assertNotCancelled(signal);
+  onProgress({ receivedCount: 0, itemCount });
+  let page = await server.fetchTemplatePage(template);
+  while (page && items.length <= itemCount) {
+    const nextPage = page.isLastPage
+      ? null
+      : server.fetchTemplatePage(template, page.lastItemId);
+    [page] = await Promise.all([nextPage, addPageItems(page)]);
+  }
 
   if (items.length !== itemCount) {
     throw new AppError(

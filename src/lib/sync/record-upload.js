@@ -68,8 +68,6 @@ export async function uploadRecords(context, auditId) {
   const getView = () => context.getAuditView(auditId);
   const updateLocalAudit = fields =>
     localAuditStore.getState().updateLocalAudit(auditId, fields);
-  const recordServerStatus = status =>
-    applyServerAudit(auditId, { ...getView().serverAudit, status });
   const run = { auditId, runId: getView().localAudit.runId };
 
   async function commitRecords(writes, auditFields) {
@@ -139,7 +137,7 @@ export async function uploadRecords(context, auditId) {
       status: 'signed',
       signedAt: localAudit.signedAt,
     });
-    await recordServerStatus('signed');
+    await refreshAudit(auditId);
   }
 
   async function sendReportRecord() {
@@ -158,7 +156,7 @@ export async function uploadRecords(context, auditId) {
       return;
     if (serverAudit.status !== 'synced') {
       await commitRecords([], { status: 'synced' });
-      await recordServerStatus('synced');
+      await refreshAudit(auditId);
     }
     updateLocalAudit({ syncedAt: Date.now() });
   }
@@ -186,8 +184,8 @@ export async function uploadRecords(context, auditId) {
   } catch (error) {
     if (!['permission_denied', 'audit_changed'].includes(error.code))
       throw error;
-    // The usual cause is a cancellation, a reassignment or another phone.
+    // The audit changed meanwhile: go on from its new state, or stop at a conflict.
     await refreshAudit(auditId);
-    if (!getView().conflict) throw error;
+    await sendPendingRecords();
   }
 }

@@ -1,4 +1,5 @@
 import { useRef, useState } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { AnswerForm } from '../../components/items/AnswerForm';
 import { ItemHeading } from '../../components/items/ItemHeading';
 import { ItemNavigationBar } from '../../components/items/ItemNavigationBar';
@@ -39,7 +40,10 @@ export function ItemScreen({ navigation, route, view }) {
     setPosition(nextPosition);
   }
 
-  function runMainAction() {
+  const stepPosition = useLatestCallback(offset =>
+    moveToPosition(position + offset),
+  );
+  const runMainAction = useLatestCallback(() => {
     if (mainAction === 'list') {
       moveToPosition(unansweredPosition);
     } else if (mainAction === 'search') {
@@ -50,7 +54,7 @@ export function ItemScreen({ navigation, route, view }) {
     } else {
       navigation.goBack();
     }
-  }
+  });
 
   return (
     <>
@@ -70,7 +74,7 @@ export function ItemScreen({ navigation, route, view }) {
         mainAction={mainAction}
         hasPrevious={position > 0}
         hasNext={position < itemIndexes.length - 1}
-        onStep={offset => moveToPosition(position + offset)}
+        onStep={stepPosition}
         onMainPress={runMainAction}
       />
     </>

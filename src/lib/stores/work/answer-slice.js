@@ -91,9 +91,10 @@ export function createAnswerSlice({
       );
     },
 
-    undoLastChange() {
+    undoLastChange(itemIndex) {
       const { undoEntry } = get();
-      if (undoEntry) get().editAnswer(undoEntry.itemIndex, undoEntry.fields);
+      if (undoEntry?.itemIndex !== itemIndex) return;
+      get().editAnswer(itemIndex, undoEntry.fields);
     },
   };
 }
