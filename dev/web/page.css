@@ -59,6 +59,6 @@
     border-radius: 20px;
   }
   .dev-panel {
-    width: 280px;
+    width: 310px;
   }
 }

@@ -29,6 +29,27 @@ test('of two phones that sign the same audit, the first to reach the server wins
   );
 });
 
+test('a run that gets the audit back resends what another run overwrote', async () => {
+  const scenario = await setUpStartedAudit();
+  const { audit, driver } = scenario;
+  driver.answerAll();
+  await driver.work.takePhoto(0);
+  await driver.syncUntil('up_to_date');
+  await audit.update({ status: 'accepted' });
+  const otherDriver = await signInOnNewPhone(scenario);
+  await otherDriver.download();
+  await otherDriver.start();
+  otherDriver.work.selectChoice(0, SOLD);
+  await otherDriver.syncUntil('up_to_date');
+  await audit.update({ status: 'accepted' });
+  await driver.sign();
+  await driver.waitForUploadState('synced');
+
+  expect(await recomputeServerHash(audit)).toBe(
+    driver.view.localAudit.report.sha256,
+  );
+});
+
 describe('"Continue on this phone"', () => {
   let scenario;
 

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { findScannedItems, searchItems } from '../../src/lib/audit/item-search';
 import { buildChecklist } from '../support/report-input';
 import { buildItems } from '../support/templates';

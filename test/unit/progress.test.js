@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { EMPTY_ANSWER } from '../../src/lib/audit/answer-pages';
 import { getItemState } from '../../src/lib/audit/item-state';
 import {

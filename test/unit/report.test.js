@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { buildReportFileName } from '../../src/lib/report/file-name';
 import { buildReportHtml } from '../../src/lib/report/report-html';
 import {

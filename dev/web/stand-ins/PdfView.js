@@ -15,9 +15,14 @@ async function renderPage(pdf, pageNumber, canvas) {
 async function showPdf(uri, container) {
   // Evaluated on first use, but bundled, because nothing can be fetched offline.
   require('pdfjs-dist/legacy/build/pdf.worker.mjs');
-  const { getDocument } = require('pdfjs-dist/legacy/build/pdf.mjs');
-  const pdf = await getDocument({ data: await getBlob(uri).arrayBuffer() })
-    .promise;
+  const {
+    getDocument,
+    VerbosityLevel,
+  } = require('pdfjs-dist/legacy/build/pdf.mjs');
+  const pdf = await getDocument({
+    data: await getBlob(uri).arrayBuffer(),
+    verbosity: VerbosityLevel.ERRORS,
+  }).promise;
   const canvases = Array.from({ length: pdf.numPages }, () =>
     document.createElement('canvas'),
   );

@@ -5,8 +5,6 @@ import { Text } from '../ui/Text';
 import { colors, radii, sizes, spacing } from '../ui/theme';
 import { Touchable } from '../ui/Touchable';
 
-const MAX_BOLD_LABEL_LENGTH = 60;
-
 function describeRequirements({ requiresPhoto, requiresComment }) {
   if (requiresPhoto && requiresComment) return 'Photo and comment required';
   if (requiresPhoto) return 'Photo required';
@@ -20,12 +18,7 @@ const ChipContent = memo(function ChipContent({ choice, isSelected }) {
     <>
       <View style={[styles.radio, isSelected && styles.selectedRadio]} />
       <View style={commonStyles.fill}>
-        <Text
-          variant={
-            choice.label.length > MAX_BOLD_LABEL_LENGTH ? 'body' : 'cardTitle'
-          }
-          tone={isSelected ? 'inverse' : 'default'}
-        >
+        <Text variant="choice" tone={isSelected ? 'inverse' : 'default'}>
           {choice.label}
         </Text>
         {requirements && (

@@ -3,6 +3,7 @@ import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { formatCount, formatNumber } from '../../lib/audit/format';
 import { canFinish } from '../../lib/audit/progress';
+import { useIsKeyboardOpen } from '../hooks/useIsKeyboardOpen';
 import { BottomBar } from '../layout/BottomBar';
 import { Button, ButtonRow } from '../ui/Button';
 import { commonStyles } from '../ui/common-styles';
@@ -37,9 +38,12 @@ export const FinishBar = memo(function FinishBar({
   onShowRemaining,
 }) {
   const navigation = useNavigation();
+  const isKeyboardOpen = useIsKeyboardOpen();
   const openScreen = name =>
     navigation.navigate(name, { auditId: view.id }, { pop: true });
 
+  // Above the keyboard, the search results need all the room.
+  if (isKeyboardOpen) return null;
   if (!view.isEditable) {
     return (
       <BottomBar hint="These answers are read-only.">

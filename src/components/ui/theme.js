@@ -29,6 +29,7 @@ export const typography = {
   title: { fontSize: 22, fontWeight: '700' },
   heading: { fontSize: 18, fontWeight: '700' },
   cardTitle: { fontSize: 16, fontWeight: '600' },
+  choice: { fontSize: 16, fontWeight: '500' },
   body: { fontSize: 16 },
   label: { fontSize: 14, fontWeight: '600' },
   caption: { fontSize: 13 },

@@ -84,8 +84,12 @@ export async function uploadRecords(context, auditId) {
       if (serverAudit.status === 'assigned') return { status: 'accepted' };
       return { status: 'in_progress', runId, startedAt, downloadedAt };
     };
-    await storage.flush();
     while (!getView().conflict && isUnclaimed(getView().serverAudit)) {
+      // Another run may have overwritten what this one sent earlier.
+      if (getView().serverAudit.runId !== runId) {
+        workStore.getState().resetAcknowledgements();
+      }
+      await storage.flush();
       await applyServerAudit(
         auditId,
         await server.updateAuditAtomically(auditId, getNextFields),

@@ -39,7 +39,7 @@ export async function launchApp(context) {
 }
 
 export const test = baseTest.extend({
-  // Playwright requires a destructuring pattern here.
+  // eslint-disable-next-line no-empty-pattern -- Playwright requires destructuring.
   auditor: async ({}, provide) => provide(await createAuditor()),
 
   app: async ({ context, auditor }, provide) => {

@@ -1,5 +1,5 @@
 /** What the auditor and the environment can do in a schedule. */
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { getItemState } from '../../../src/lib/audit/item-state';
 import { buildPdfBytes, CHOICES, PRESENT } from '../../support/templates';
 import { waitUntil } from '../../support/wait-until';

@@ -1,7 +1,12 @@
-import { getAnswer } from '../../audit/answer-pages';
+import { getAnswer, listAnswerEntries } from '../../audit/answer-pages';
 
 /** Records what the server has received. No action here changes content. */
-export function createAcknowledgementSlice({ get, storeAnswers }) {
+export function createAcknowledgementSlice({
+  get,
+  getView,
+  storeAnswers,
+  updateLocalAudit,
+}) {
   function buildEntry(itemIndex, getFields) {
     const answer = getAnswer(get().answerPages, itemIndex);
     return { itemIndex, answer: { ...answer, ...getFields(answer) } };
@@ -15,6 +20,22 @@ export function createAcknowledgementSlice({ get, storeAnswers }) {
           buildEntry(itemIndex, () => ({ syncedRevision: answer.revision })),
         ),
       );
+    },
+
+    resetAcknowledgements() {
+      const { report } = getView().localAudit;
+      const sentEntries = listAnswerEntries(get().answerPages).filter(
+        ({ answer }) => answer.syncedRevision > 0,
+      );
+      storeAnswers(
+        sentEntries.map(({ itemIndex }) =>
+          buildEntry(itemIndex, () => ({ syncedRevision: 0 })),
+        ),
+      );
+      updateLocalAudit({
+        isStartStampSent: false,
+        report: report && { ...report, isRecordSent: false },
+      });
     },
 
     acknowledgeFileUpload(file, remoteKey) {
