@@ -32,6 +32,14 @@ test('the customer is confined to one audit, also after a restart', async ({
   await expect(app.page.locator('body')).not.toContainText('Another Client');
 });
 
+test("the customer cannot open the phone's file picker", async ({ app }) => {
+  await handToCustomer(app);
+  await app.getItemRow(0).click();
+
+  await expect(app.getButton('Take photo')).toBeVisible();
+  await expect(app.getButton('Attach file')).toBeHidden();
+});
+
 test('the customer answers and signs, then the auditor takes back and co-signs', async ({
   app,
 }) => {

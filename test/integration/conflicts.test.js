@@ -1,4 +1,9 @@
-import { setUpDownloadedAudit, setUpStartedAudit } from '../support/scenario';
+import { planner } from '../support/back-office';
+import {
+  recomputeServerHash,
+  setUpDownloadedAudit,
+  setUpStartedAudit,
+} from '../support/scenario';
 import { PRESENT, SOLD } from '../support/templates';
 
 const PLANNER_ACTIONS = [
@@ -70,6 +75,26 @@ test.each(['assigned', 'accepted', 'in_progress'])(
     expect(await audit.readStatus()).toBe('synced');
   },
 );
+
+test('records that the planner deleted are sent again before the audit is synced', async () => {
+  const { audit, driver } = await setUpStartedAudit();
+  driver.answerAll();
+  await driver.work.takePhoto(0);
+  await driver.syncUntil('up_to_date');
+  for (const collectionName of ['answers', 'attachments', 'geoStamps']) {
+    for (const { id } of await audit.readRecords(collectionName)) {
+      await planner.deleteDocument(
+        `audits/${audit.id}/${collectionName}/${id}`,
+      );
+    }
+  }
+  await driver.sign();
+  await driver.waitForUploadState('synced');
+
+  expect(await recomputeServerHash(audit)).toBe(
+    driver.view.localAudit.report.sha256,
+  );
+});
 
 test('a started audit still syncs after the planner makes its date unreadable', async () => {
   const { audit, driver, phone } = await setUpStartedAudit();

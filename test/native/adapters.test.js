@@ -1,4 +1,5 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
+import { reloadAppAsync } from 'expo';
 import { DeviceEventEmitter, Platform } from 'react-native';
 import { camera } from '../../src/lib/device/camera';
 import { crypto } from '../../src/lib/device/crypto';
@@ -22,6 +23,11 @@ import {
   readImage,
   writeImage,
 } from './support/native-modules';
+
+jest.mock('expo', () => ({
+  ...jest.requireActual('expo'),
+  reloadAppAsync: jest.fn(),
+}));
 
 const {
   ExpoHaptics,
@@ -52,6 +58,16 @@ describe('camera', () => {
       new Error('No camera'),
     );
     await expect(camera.takePhoto()).rejects.toThrow('No camera');
+  });
+
+  test('reloads the app only after a launch that never ended', async () => {
+    ExponentImagePicker.launchCameraAsync.mockReturnValueOnce(
+      new Promise(() => {}),
+    );
+    camera.takePhoto();
+    await camera.takePhoto();
+    await camera.takePhoto();
+    expect(reloadAppAsync).toHaveBeenCalledTimes(1);
   });
 
   test('has a pending photo on Android only', async () => {

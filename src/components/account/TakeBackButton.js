@@ -5,6 +5,9 @@ import { Button } from '../ui/Button';
 import { LockIcon } from '../ui/icons';
 import { PASSWORD_FIELD, PIN_FIELD } from './fields';
 
+// The customer holds the phone, so no saved password may be offered.
+const TYPED_PASSWORD_FIELD = { ...PASSWORD_FIELD, autoComplete: 'off' };
+
 function TakeBackDialog({ onDismiss }) {
   const { takeBackWithPin, takeBackWithPassword } =
     useAccount().handoverStore.getState();
@@ -17,7 +20,7 @@ function TakeBackDialog({ onDismiss }) {
           ? 'Enter the PIN that you chose at hand-over.'
           : 'Enter your account password. This needs a connection.'
       }
-      field={usesPin ? PIN_FIELD : PASSWORD_FIELD}
+      field={usesPin ? PIN_FIELD : TYPED_PASSWORD_FIELD}
       submitLabel="Take back"
       onSubmit={usesPin ? takeBackWithPin : takeBackWithPassword}
       onDismiss={onDismiss}

@@ -1,5 +1,6 @@
 import { memo } from 'react';
 import { View } from 'react-native';
+import { useIsCustomerMode } from '../../contexts/account-context';
 import { useWork } from '../../contexts/work-context';
 import { listAttachments } from '../../lib/audit/answer-pages';
 import { MAX_ATTACHMENT_COUNTS } from '../../lib/audit/limits';
@@ -18,6 +19,8 @@ function AddEvidenceButtons({
   onAttachFile,
 }) {
   const pendingKind = useWork(state => state.pendingEvidenceKind);
+  // The system's file picker would show a customer the auditor's documents.
+  const canAttachFiles = !useIsCustomerMode();
   const isAtPhotoLimit = photoCount >= MAX_ATTACHMENT_COUNTS.photo;
   const isAtFileLimit = fileCount >= MAX_ATTACHMENT_COUNTS.file;
   return (
@@ -31,14 +34,16 @@ function AddEvidenceButtons({
           loading={pendingKind === 'photo'}
           onPress={onTakePhoto}
         />
-        <Button
-          variant="secondary"
-          icon={PaperclipIcon}
-          label="Attach file"
-          disabled={isAtFileLimit}
-          loading={pendingKind === 'file'}
-          onPress={onAttachFile}
-        />
+        {canAttachFiles && (
+          <Button
+            variant="secondary"
+            icon={PaperclipIcon}
+            label="Attach file"
+            disabled={isAtFileLimit}
+            loading={pendingKind === 'file'}
+            onPress={onAttachFile}
+          />
+        )}
       </ButtonRow>
       {isAtPhotoLimit && (
         <Text variant="caption">

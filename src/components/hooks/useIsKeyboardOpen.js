@@ -1,6 +1,9 @@
 import { useSyncExternalStore } from 'react';
 import { Keyboard } from 'react-native';
 
+// With a hardware scanner attached, iOS reports its shortcut bar as a keyboard.
+const MAX_ACCESSORY_BAR_HEIGHT = 100;
+
 function subscribeToKeyboard(notify) {
   const subscriptions = ['keyboardDidShow', 'keyboardDidHide'].map(eventName =>
     Keyboard.addListener(eventName, notify),
@@ -9,5 +12,10 @@ function subscribeToKeyboard(notify) {
 }
 
 export function useIsKeyboardOpen() {
-  return useSyncExternalStore(subscribeToKeyboard, () => Keyboard.isVisible());
+  return useSyncExternalStore(
+    subscribeToKeyboard,
+    () =>
+      Keyboard.isVisible() &&
+      Keyboard.metrics().height > MAX_ACCESSORY_BAR_HEIGHT,
+  );
 }

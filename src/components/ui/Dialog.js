@@ -2,12 +2,15 @@ import {
   KeyboardAvoidingView,
   ScrollView,
   StyleSheet,
+  useWindowDimensions,
   View,
 } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 import { commonStyles } from './common-styles';
 import { Text } from './Text';
 import { colors, radii, spacing } from './theme';
+
+const MAX_WIDTH = 358;
 
 /**
  * Shown while mounted. Its children render in a portal, outside the screen's
@@ -17,9 +20,15 @@ export function DialogFrame({
   title,
   onDismiss,
   isForm = false,
-  style,
+  height,
   children,
 }) {
+  // Plain dimensions, because on iOS Paper splits the surface into two views
+  // and gives flex and maximum sizes to only one of them.
+  const width = Math.min(
+    MAX_WIDTH,
+    useWindowDimensions().width - 2 * spacing.large,
+  );
   return (
     <Portal>
       <KeyboardAvoidingView behavior="padding" style={commonStyles.fill}>
@@ -30,7 +39,7 @@ export function DialogFrame({
             dismissableBackButton
             onDismiss={onDismiss}
             style={styles.modal}
-            contentContainerStyle={[styles.surface, style]}
+            contentContainerStyle={[styles.surface, { width, height }]}
           >
             <View role="dialog" aria-label={title} style={styles.dialog}>
               <Text
@@ -67,8 +76,7 @@ export function Dialog({ message, children, ...frameProps }) {
 const styles = StyleSheet.create({
   modal: { padding: spacing.large, alignItems: 'center' },
   surface: {
-    width: '100%',
-    maxWidth: 420,
+    flexShrink: 1,
     maxHeight: '100%',
     borderRadius: radii.form,
     backgroundColor: colors.card,

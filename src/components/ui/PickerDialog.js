@@ -32,10 +32,7 @@ export function PickerDialog({ title, options, action, onSelect, onDismiss }) {
     <DialogFrame
       title={title}
       onDismiss={onDismiss}
-      style={[
-        commonStyles.fill,
-        { maxHeight: FRAME_HEIGHT + options.length * sizes.touchTarget },
-      ]}
+      height={FRAME_HEIGHT + options.length * sizes.touchTarget}
     >
       <FlashList data={options} renderItem={renderOption} />
       <View style={styles.actions}>

@@ -1,8 +1,11 @@
 import {
   collection,
   doc,
+  getCount,
   getDocs,
+  query,
   updateDoc,
+  where,
   writeBatch,
 } from 'firebase/firestore/lite';
 import { encodeAuditUpdate } from './audit-api';
@@ -48,6 +51,14 @@ export function createRecordApi({ firestore, sendUserRequest }) {
           runId: run.runId,
         }),
       ),
+
+    async countAnswers({ auditId, runId }) {
+      const answers = collection(firestore, 'audits', auditId, 'answers');
+      const snapshot = await sendUserRequest(() =>
+        getCount(query(answers, where('runId', '==', runId))),
+      );
+      return snapshot.data().count;
+    },
 
     async fetchRecords(auditId, collectionName) {
       const { docs } = await sendUserRequest(

@@ -5,6 +5,7 @@ import {
   buildSignatureRecords,
 } from '../audit/records';
 import { AppError } from '../errors';
+import { requeueLostRecords } from './lost-records';
 import {
   areAllFilesUploaded,
   isRecordSent,
@@ -85,10 +86,6 @@ export async function uploadRecords(context, auditId) {
       return { status: 'in_progress', runId, startedAt, downloadedAt };
     };
     while (!getView().conflict && isUnclaimed(getView().serverAudit)) {
-      // Another run may have overwritten what this one sent earlier.
-      if (getView().serverAudit.runId !== runId) {
-        workStore.getState().resetAcknowledgements();
-      }
       await storage.flush();
       await applyServerAudit(
         auditId,
@@ -172,6 +169,9 @@ export async function uploadRecords(context, auditId) {
     if (conflict) return;
     if (localAudit.corruptPageIndexes.length > 0) {
       await repairCorruptPages(context, run, localAudit);
+    }
+    if (localAudit.signedAt && !isSigningSent(getView())) {
+      await requeueLostRecords(context, run);
     }
     await sendAnswers();
     await sendStartStamp();

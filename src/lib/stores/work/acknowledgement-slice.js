@@ -22,20 +22,25 @@ export function createAcknowledgementSlice({
       );
     },
 
-    resetAcknowledgements() {
+    /** `remoteKeys` holds the server's remoteKey of each file, by id. */
+    resetAcknowledgements(remoteKeys) {
+      const addRemoteKey = file => ({
+        ...file,
+        remoteKey: remoteKeys.get(file.id) ?? null,
+      });
       const { report } = getView().localAudit;
-      const sentEntries = listAnswerEntries(get().answerPages).filter(
-        ({ answer }) => answer.syncedRevision > 0,
-      );
-      storeAnswers(
-        sentEntries.map(({ itemIndex }) =>
-          buildEntry(itemIndex, () => ({ syncedRevision: 0 })),
-        ),
-      );
       updateLocalAudit({
         isStartStampSent: false,
-        report: report && { ...report, isRecordSent: false },
+        report: report && { ...addRemoteKey(report), isRecordSent: false },
       });
+      storeAnswers(
+        listAnswerEntries(get().answerPages).map(({ itemIndex }) =>
+          buildEntry(itemIndex, ({ attachments }) => ({
+            syncedRevision: 0,
+            attachments: attachments.map(addRemoteKey),
+          })),
+        ),
+      );
     },
 
     acknowledgeFileUpload(file, remoteKey) {
