@@ -97,7 +97,7 @@ export function buildPlanningRows(views, today) {
   return rows;
 }
 
-export function needsDownload(view) {
+function needsDownload(view) {
   return view.status === 'accepted' && view.downloadState !== 'ready';
 }
 

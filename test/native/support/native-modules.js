@@ -2,7 +2,7 @@
 import { createHash, randomUUID } from 'node:crypto';
 import { FileSystem, readFile, writeFile } from './native-file-system';
 
-export const GRANTED = { status: 'granted', granted: true, canAskAgain: true };
+const GRANTED = { status: 'granted', granted: true, canAskAgain: true };
 export const DENIED = { status: 'denied', granted: false, canAskAgain: false };
 
 const writeCacheFile = content =>
