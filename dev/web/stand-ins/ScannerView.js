@@ -15,7 +15,7 @@ export function ScannerView({ isTorchOn, onScan, style }) {
       <TextInput
         testID="scanner-code"
         aria-label="Code in view"
-        placeholder="Type a code, then Enter"
+        placeholder="Code, then Enter"
         autoFocus
         blurOnSubmit={false}
         value={code}

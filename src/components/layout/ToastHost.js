@@ -7,26 +7,22 @@ import { CircleAlertIcon, CircleCheckIcon } from '../ui/icons';
 
 const HEADER_CLEARANCE = 64;
 
-const TOAST_CONFIG = {
-  success: ({ text1, isVisible }) =>
+const TOAST_ICONS = { success: CircleCheckIcon, error: CircleAlertIcon };
+
+function renderToast({ type, text1, isVisible }) {
+  return (
     isVisible && (
       <Banner
-        tone="success"
-        icon={CircleCheckIcon}
+        tone={type}
+        icon={TOAST_ICONS[type]}
         title={text1}
         style={styles.toast}
       />
-    ),
-  error: ({ text1, isVisible }) =>
-    isVisible && (
-      <Banner
-        tone="error"
-        icon={CircleAlertIcon}
-        title={text1}
-        style={styles.toast}
-      />
-    ),
-};
+    )
+  );
+}
+
+const TOAST_CONFIG = { success: renderToast, error: renderToast };
 
 export function showSuccessToast(message) {
   Toast.show({ type: 'success', text1: message });

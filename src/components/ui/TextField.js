@@ -1,4 +1,4 @@
-import { useContext, useRef } from 'react';
+import { useContext, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { InputFrame } from './InputFrame';
 import { FocusedFieldContext } from './ScrollBody';
@@ -7,6 +7,8 @@ import { Text } from './Text';
 export function TextField({ label, hint, error, ...inputProps }) {
   const fieldRef = useRef(null);
   const setFocusedField = useContext(FocusedFieldContext);
+  // An input that unmounts while focused reports no blur.
+  useEffect(() => () => setFocusedField(null), [setFocusedField]);
   return (
     <View ref={fieldRef} collapsable={false} style={styles.field}>
       <Text variant="label">{label}</Text>
