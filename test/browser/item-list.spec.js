@@ -96,6 +96,15 @@ test('Enter lists tied matches and opens none', async ({ app }) => {
   ).toBeVisible();
 });
 
+test('scrolling reaches the last of many search results', async ({ app }) => {
+  await app.getById('item-search').fill('pallet');
+  await app.getById('item-list').hover();
+  await expect(async () => {
+    await app.page.mouse.wheel(0, 20000);
+    await expect(app.getItemRow(199)).toBeInViewport({ timeout: 500 });
+  }).toPass();
+});
+
 test('after a restart, Continue offers the last item worked on', async ({
   app,
 }) => {
