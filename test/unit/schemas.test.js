@@ -1,5 +1,5 @@
 import { Timestamp } from 'firebase/firestore/lite';
-import { parseAudit, parseTemplateItem } from '../../src/lib/firebase/schemas';
+import { parseAudit, parseTemplateItems } from '../../src/lib/firebase/schemas';
 
 const CLEAN_AUDIT = {
   auditorId: 'uid',
@@ -57,7 +57,7 @@ describe('a template item', () => {
       ref: 4711,
       choices: [{ code: 0, label: 'Present', requiresPhoto: 'TRUE' }],
     };
-    expect(parseTemplateItem('id', data)).toEqual({
+    expect(parseTemplateItems([{ id: 'id', data }])[0]).toEqual({
       id: 'id',
       section: 'General',
       order: 2,
@@ -76,12 +76,23 @@ describe('a template item', () => {
     });
   });
 
+  test('is still checked when it repeats the choices of another', () => {
+    const choices = [{ code: 1, label: 'Present' }];
+    const documents = [
+      { id: 'a', data: { title: 'Pallet', choices } },
+      { id: 'b', data: { choices } },
+    ];
+    expect(() => parseTemplateItems(documents)).toThrow(
+      'item b has an invalid title',
+    );
+  });
+
   test('is refused with its name and field when a flag is ambiguous', () => {
     const data = {
       title: 'Pallet',
       choices: [{ code: 1, label: 'Present', requiresPhoto: 'maybe' }],
     };
-    expect(() => parseTemplateItem('id', data)).toThrow(
+    expect(() => parseTemplateItems([{ id: 'id', data }])[0]).toThrow(
       expect.objectContaining({
         details: { itemName: 'Pallet', field: 'choices.0.requiresPhoto' },
       }),

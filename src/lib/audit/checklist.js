@@ -8,21 +8,33 @@
 export function packChecklist(templateItems) {
   const choiceListIndexes = new Map();
   const choiceLists = [];
+  let lastChoices = null;
+  let lastChoicesJson = null;
   const itemsBySection = new Map();
   const sortedItems = [...templateItems].sort(
     (left, right) => left.order - right.order,
   );
 
-  for (const { section, order, choices, ...item } of sortedItems) {
-    const choicesJson = JSON.stringify(choices);
-    if (!choiceListIndexes.has(choicesJson)) {
-      choiceListIndexes.set(choicesJson, choiceLists.length);
+  function getChoiceListIndex(choices) {
+    // Consecutive items usually share one array, which then needs no serializing.
+    if (choices !== lastChoices) {
+      lastChoices = choices;
+      lastChoicesJson = JSON.stringify(choices);
+    }
+    if (!choiceListIndexes.has(lastChoicesJson)) {
+      choiceListIndexes.set(lastChoicesJson, choiceLists.length);
       choiceLists.push(choices);
     }
+    return choiceListIndexes.get(lastChoicesJson);
+  }
+
+  for (const item of sortedItems) {
+    const { id, section, title, ref, instruction, mandatory } = item;
+    const choiceListIndex = getChoiceListIndex(item.choices);
     if (!itemsBySection.has(section)) itemsBySection.set(section, []);
     itemsBySection
       .get(section)
-      .push({ ...item, choiceListIndex: choiceListIndexes.get(choicesJson) });
+      .push({ id, title, ref, instruction, mandatory, choiceListIndex });
   }
 
   const sections = [...itemsBySection].map(([name, items]) => ({

@@ -125,13 +125,16 @@ const choiceSchema = z.object({
   requiresPhoto: defineFlag(false),
 });
 
-const templateItemSchema = z.object({
+const itemFieldsSchema = z.object({
   section: defineText('General'),
   order: defineField(convertToNumber, z.number(), Number.MAX_SAFE_INTEGER),
   title: defineText(),
   ref: defineText(null),
   instruction: defineText(''),
   mandatory: defineFlag(true),
+});
+
+const templateItemSchema = z.extend(itemFieldsSchema, {
   choices: z
     .array(choiceSchema)
     .check(z.minLength(1), z.maxLength(MAX_CHOICE_COUNT)),
@@ -150,8 +153,8 @@ export function parseAudit(id, data) {
   return { id, ...invalidAuditSchema.parse(data), invalidField };
 }
 
-export function parseTemplateItem(id, data) {
-  const result = templateItemSchema.safeParse(data);
+function parseItem(schema, id, data) {
+  const result = schema.safeParse(data);
   if (result.success) return { id, ...result.data };
 
   const [{ path, code }] = result.error.issues;
@@ -167,6 +170,22 @@ export function parseTemplateItem(id, data) {
     message,
     details,
   );
+}
+
+/**
+ * `documents` hold `{ id, data }`. A stock list repeats its choices on every
+ * unit, so each distinct list is parsed once and shared.
+ */
+export function parseTemplateItems(documents) {
+  const choicesByJson = new Map();
+  return documents.map(({ id, data }) => {
+    const choicesJson = JSON.stringify(data.choices);
+    const choices = choicesByJson.get(choicesJson);
+    if (choices) return { ...parseItem(itemFieldsSchema, id, data), choices };
+    const item = parseItem(templateItemSchema, id, data);
+    choicesByJson.set(choicesJson, item.choices);
+    return item;
+  });
 }
 
 /** Returns null unless `data` is the record of an auditor. */

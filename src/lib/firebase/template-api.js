@@ -9,7 +9,7 @@ import {
   startAfter,
   where,
 } from 'firebase/firestore/lite';
-import { parseTemplateItem } from './schemas';
+import { parseTemplateItems } from './schemas';
 
 const ITEMS_PER_REQUEST = 1000;
 const PAGE_TIMEOUT_MS = 60000;
@@ -48,7 +48,9 @@ export function createTemplateApi({ firestore, sendUserRequest }) {
       return {
         lastItemId: docs.at(-1)?.id,
         parseItems: () =>
-          docs.map(snapshot => parseTemplateItem(snapshot.id, snapshot.data())),
+          parseTemplateItems(
+            docs.map(snapshot => ({ id: snapshot.id, data: snapshot.data() })),
+          ),
         isLastPage: docs.length < ITEMS_PER_REQUEST,
       };
     },
