@@ -20,6 +20,7 @@ const sharedConfig = {
   transformIgnorePatterns: [
     `/node_modules/(?!(${COMPILED_PACKAGES.join('|')})/)`,
   ],
+  setupFilesAfterEnv: ['<rootDir>/test/support/install-fetch.js'],
   modulePathIgnorePatterns: ['<rootDir>/bench/peers'],
 };
 

@@ -36,6 +36,7 @@ export function createPlanner(ports) {
       headers: {
         authorization: 'Bearer owner',
         'content-type': 'application/json',
+        connection: 'close',
       },
       body: JSON.stringify(body),
     });

@@ -32,6 +32,7 @@ export async function startFaultyProxy() {
     if (reply) outgoing.writeHead(reply.status).end(reply.body);
     else outgoing.destroy();
   });
+  server.keepAliveTimeout = 0;
   await once(server.listen(0, LOOPBACK_HOST), 'listening');
 
   const proxy = {

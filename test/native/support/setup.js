@@ -1,4 +1,3 @@
-import { runInThisContext } from 'node:vm';
 import { NativeModules } from 'react-native';
 import 'react-native-gesture-handler/jestSetup';
 import { documentPicker, expoModules, netInfo } from './native-modules';
@@ -27,7 +26,5 @@ Object.defineProperties(NativeModules, {
   RNCNetInfo: { value: netInfo },
 });
 
-// Expo's fetch needs its native module, so requests go through Node's instead.
-globalThis.fetch = runInThisContext('fetch');
 globalThis.requestIdleCallback = callback => setTimeout(callback);
 globalThis.cancelIdleCallback = timer => clearTimeout(timer);
