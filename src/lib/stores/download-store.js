@@ -5,7 +5,7 @@ import { runWithErrorCode } from '../errors';
 import { assertNotCancelled, downloadAcceptedAudit } from '../sync/download';
 import { takeOverAudit } from '../sync/takeover';
 import { buildUnavailableStamp } from './geo-capture';
-import { replaceEntry } from './object-utils';
+import { replaceEntry } from '../replace-entry';
 
 const MAX_CONCURRENT_DOWNLOADS = 3;
 

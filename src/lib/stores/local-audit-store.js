@@ -4,7 +4,7 @@ import { SIGNER_ROLES } from '../audit/signature';
 import { truncateText } from '../audit/text';
 import { AppError } from '../errors';
 import { buildUnavailableStamp, captureGeoStamp } from './geo-capture';
-import { replaceEntry } from './object-utils';
+import { replaceEntry } from '../replace-entry';
 
 function buildLocalAudit({ services, profile }, fields) {
   const buildSignature = role => ({

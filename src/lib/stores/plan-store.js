@@ -2,7 +2,7 @@ import { createStore } from 'zustand/vanilla';
 import { getTemplateKey } from '../audit/audit-view';
 import { trackPlanChanges } from '../audit/plan-changes';
 import { runWithErrorCode } from '../errors';
-import { replaceEntry } from './object-utils';
+import { replaceEntry } from '../replace-entry';
 
 /** Without a cached plan, downloaded audits must not look withdrawn. */
 function buildPlanFromLocalAudits(localAudits) {

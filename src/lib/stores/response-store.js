@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import { AppError } from '../errors';
-import { replaceEntry } from './object-utils';
+import { replaceEntry } from '../replace-entry';
 
 const POLL_INTERVAL_MS = 3000;
 

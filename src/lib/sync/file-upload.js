@@ -1,7 +1,5 @@
-import pTimeout from 'p-timeout';
 import { getAnswer } from '../audit/answer-pages';
-import { runWithErrorCode } from '../errors';
-import { buildMediaKey, getTransferTimeout } from './media-store';
+import { buildMediaKey, runMediaTransfer } from './media-store';
 
 /** Uploads or removes one entry of `listPendingFiles`. */
 export async function transferFile(context, auditId, file) {
@@ -9,10 +7,6 @@ export async function transferFile(context, auditId, file) {
   const workStore = context.getWorkStore(auditId);
   const { runId, report } = context.getAuditView(auditId).localAudit;
   const mediaKey = buildMediaKey(auditId, file);
-  const callMediaStore = operation =>
-    runWithErrorCode('media_failed', () =>
-      pTimeout(operation(), getTransferTimeout(file.sizeBytes ?? 0)),
-    );
   const isAttachmentRemoved = () =>
     getAnswer(
       workStore.getState().answerPages,
@@ -24,13 +18,14 @@ export async function transferFile(context, auditId, file) {
   await storage.flush();
 
   if (file.isRemoval) {
-    await callMediaStore(() => mediaStore.remove(mediaKey));
+    await runMediaTransfer(() => mediaStore.remove(mediaKey));
     workStore.getState().acknowledgeFileRemoval(file);
     return;
   }
 
-  const { remoteKey } = await callMediaStore(() =>
-    mediaStore.put(file.localPath, mediaKey, file.mime),
+  const { remoteKey } = await runMediaTransfer(
+    () => mediaStore.put(file.localPath, mediaKey, file.mime),
+    file.sizeBytes,
   );
   if (file.collectionName === 'reports') {
     await server.setRemoteKey({ auditId, runId }, file, remoteKey);

@@ -1,4 +1,5 @@
 import { createStore } from 'zustand/vanilla';
+import { replaceEntry } from '../replace-entry';
 
 const RETRY_DELAYS_MS = [30 * 1000, 2 * 60 * 1000, 10 * 60 * 1000];
 
@@ -16,11 +17,10 @@ export function createJobRunner(onReady) {
   const getJob = (auditId, jobId) => jobStore.getState()[auditId]?.[jobId];
 
   function setJob(auditId, jobId, job) {
-    const { [jobId]: previousJob, ...otherJobs } =
-      jobStore.getState()[auditId] ?? {};
-    clearTimeout(previousJob?.retryTimer);
+    const jobs = jobStore.getState()[auditId] ?? {};
+    clearTimeout(jobs[jobId]?.retryTimer);
     jobStore.setState({
-      [auditId]: job ? { ...otherJobs, [jobId]: job } : otherJobs,
+      [auditId]: replaceEntry(jobs, jobId, job),
     });
   }
 

@@ -1,3 +1,6 @@
+import pTimeout from 'p-timeout';
+import { runWithErrorCode } from '../errors';
+
 /**
  * Where attachments and reports are uploaded. The app ships no implementation:
  * an entry point passes one as `services.mediaStore`, or null.
@@ -21,6 +24,9 @@ const BASE_TIMEOUT_MS = 60000;
 const SLOWEST_BYTES_PER_MS = 10;
 
 /** Bounds a transfer, so that a stalled one does not hold its slot for ever. */
-export function getTransferTimeout(sizeBytes) {
-  return { milliseconds: BASE_TIMEOUT_MS + sizeBytes / SLOWEST_BYTES_PER_MS };
+export function runMediaTransfer(operation, sizeBytes = 0) {
+  const milliseconds = BASE_TIMEOUT_MS + sizeBytes / SLOWEST_BYTES_PER_MS;
+  return runWithErrorCode('media_failed', () =>
+    pTimeout(operation(), { milliseconds }),
+  );
 }

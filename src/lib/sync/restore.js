@@ -1,10 +1,8 @@
 /** Rebuilds the phone's answers from what a run has uploaded. */
 import pLimit from 'p-limit';
-import pTimeout from 'p-timeout';
 import { EMPTY_ANSWER } from '../audit/answer-pages';
 import { getOriginRunId } from '../audit/run-id';
-import { runWithErrorCode } from '../errors';
-import { buildMediaKey, getTransferTimeout } from './media-store';
+import { buildMediaKey, runMediaTransfer } from './media-store';
 
 const MAX_CONCURRENT_DOWNLOADS = 3;
 
@@ -45,8 +43,9 @@ async function restoreAttachment(
     collectionName: 'attachments',
     id: record.id,
   });
-  const bytes = await runWithErrorCode('media_failed', () =>
-    pTimeout(mediaStore.get(key), getTransferTimeout(record.sizeBytes)),
+  const bytes = await runMediaTransfer(
+    () => mediaStore.get(key),
+    record.sizeBytes,
   );
   return bytes && attachmentFiles.storeRestoredFile(snapshotId, record, bytes);
 }

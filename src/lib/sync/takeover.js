@@ -5,6 +5,10 @@ import { AppError } from '../errors';
 import { downloadChecklist } from './download';
 import { fetchRunRecords, restoreAnswers } from './restore';
 
+function canTakeOver({ status, invalidField }) {
+  return status === 'in_progress' && !invalidField;
+}
+
 /**
  * "Continue on this phone". It claims a new run first, so the other phone can
  * write nothing more, and then restores what that phone had uploaded.
@@ -14,12 +18,12 @@ export async function takeOverAudit(
   { auditId, snapshotId, signal, onProgress },
 ) {
   const { server, services, planStore } = context;
-  const getClaimFields = ({ status, runId, startedAt, invalidField }) =>
-    status === 'in_progress' && !invalidField
+  const getClaimFields = serverAudit =>
+    canTakeOver(serverAudit)
       ? {
-          status,
-          runId: deriveRunId(runId, services.crypto.createUuid()),
-          startedAt: startedAt ?? Date.now(),
+          status: 'in_progress',
+          runId: deriveRunId(serverAudit.runId, services.crypto.createUuid()),
+          startedAt: serverAudit.startedAt ?? Date.now(),
           downloadedAt: Date.now(),
         }
       : null;
@@ -28,8 +32,8 @@ export async function takeOverAudit(
     getClaimFields,
   );
   await planStore.getState().applyServerAudit(auditId, claimedAudit);
-  const { status, runId, startedAt, invalidField } = claimedAudit;
-  if (status !== 'in_progress' || invalidField) {
+  const { status, runId, startedAt } = claimedAudit;
+  if (!canTakeOver(claimedAudit)) {
     throw new AppError(
       'audit_changed',
       `Audit ${auditId} cannot be continued in status ${status}`,
